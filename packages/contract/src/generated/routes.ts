@@ -1,0 +1,28 @@
+// Made from the joi schemas by `npm run generate`. Do not edit.
+
+export const routes = {
+  getHealth: { method: 'GET', path: '/health', access: 'anyone' },
+  getOpenApi: { method: 'GET', path: '/openapi.json', access: 'anyone' },
+  register: { method: 'POST', path: '/auth/register', access: 'anyone' },
+  logIn: { method: 'POST', path: '/auth/login', access: 'anyone' },
+  sendCode: { method: 'POST', path: '/auth/code', access: 'anyone' },
+  verifyCode: { method: 'POST', path: '/auth/code/verify', access: 'optional' },
+  resetPassword: { method: 'POST', path: '/auth/password-reset', access: 'anyone' },
+  refresh: { method: 'POST', path: '/auth/refresh', access: 'anyone' },
+  logOut: { method: 'POST', path: '/auth/logout', access: 'anyone' },
+  getMe: { method: 'GET', path: '/me', access: 'account' },
+  updateMe: { method: 'PATCH', path: '/me', access: 'account' },
+  setPassword: { method: 'PUT', path: '/me/password', access: 'account' },
+  getCatalogue: { method: 'GET', path: '/catalogue', access: 'anyone' },
+  listPoems: { method: 'GET', path: '/poems', access: 'anyone' },
+  getPoem: { method: 'GET', path: '/poems/{id}', access: 'optional' },
+  recordRead: { method: 'POST', path: '/read-events', access: 'account' },
+  getAudio: { method: 'GET', path: '/poems/{id}/audio', access: 'account' },
+  getPoet: { method: 'GET', path: '/poets/{id}', access: 'anyone' },
+  savePoet: { method: 'PUT', path: '/me/poet', access: 'account' },
+  listOwnPoems: { method: 'GET', path: '/me/poems', access: 'account' },
+  createPoem: { method: 'POST', path: '/poems', access: 'account' },
+  updatePoem: { method: 'PATCH', path: '/poems/{id}', access: 'account' },
+  getMedia: { method: 'GET', path: '/media/{ticket}/{file}', access: 'anyone' },
+  getPicture: { method: 'GET', path: '/pictures/{file}', access: 'anyone' },
+} as const;
