@@ -1,0 +1,1 @@
+export { SeasonalScreen as default } from '@/features/browse/subject-screens';

@@ -1,0 +1,1 @@
+export { PoetScreen as default } from '@/features/poet/poet-screen';

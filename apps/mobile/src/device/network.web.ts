@@ -1,0 +1,10 @@
+import type { WatchNetwork } from './types';
+
+export const watchNetwork: WatchNetwork = (listener) => {
+  const watching = new AbortController();
+  const report = (): void => listener(navigator.onLine);
+  window.addEventListener('online', report, { signal: watching.signal });
+  window.addEventListener('offline', report, { signal: watching.signal });
+  report();
+  return () => watching.abort();
+};

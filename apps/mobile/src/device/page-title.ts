@@ -1,0 +1,4 @@
+import type { UsePageTitle } from './types';
+
+/** Only a browser tab has a title. */
+export const usePageTitle: UsePageTitle = () => undefined;

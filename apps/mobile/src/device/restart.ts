@@ -1,0 +1,3 @@
+import type { Restart } from './types';
+
+export const restart: Restart = (renderAgain) => void renderAgain();
