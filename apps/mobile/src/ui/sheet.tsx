@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Text } from './text';
-import { layout, margin, radius, space, themedStyles } from './theme';
+import { columnWidth, layout, margin, radius, space, themedStyles } from './theme';
 
 interface SheetProps {
   title: string;
@@ -67,7 +67,7 @@ const useStyles = themedStyles((colors) => ({
   sheet: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: 520,
+    maxWidth: columnWidth,
     borderTopLeftRadius: radius.large,
     borderTopRightRadius: radius.large,
     backgroundColor: colors.background,

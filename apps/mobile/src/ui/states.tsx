@@ -72,7 +72,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     alignSelf: 'center',
     gap: space.sm,
-    maxWidth: 360,
+    maxWidth: 310,
     paddingVertical: 48,
   },
   actions: { marginTop: space.md, gap: space.sm },

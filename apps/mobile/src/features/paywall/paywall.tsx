@@ -2,7 +2,7 @@ import { plans } from '@caesura/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatDayAndTime } from '@/i18n/format';
+import { formatWhen } from '@/i18n/format';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
@@ -17,7 +17,7 @@ export function ReadingPaywall({ resetsAt }: { resetsAt: string }): ReactNode {
       <Text role="heading" aria-level={2} variant="heading">
         {t('paywall.readsTitle', { count: plans.free.readsPerDay ?? 0 })}
       </Text>
-      <Text tone="muted">{t('paywall.readsBody', { when: formatDayAndTime(resetsAt) })}</Text>
+      <Text tone="muted">{t('paywall.readsBody', { when: formatWhen(resetsAt) })}</Text>
       <Plans />
     </View>
   );

@@ -17,7 +17,7 @@ export function Colophon({
   return (
     <View style={styles.colophon}>
       {sourceTitle && sourceUrl ? (
-        <Tappable href={sourceUrl}>
+        <Tappable href={sourceUrl} style={styles.source}>
           <Text variant="note" tone="muted">
             {t('reader.source')}{' '}
             <Text variant="note" tone="muted" style={styles.link}>
@@ -27,7 +27,7 @@ export function Colophon({
         </Tappable>
       ) : (
         poet && (
-          <Text variant="note" tone="muted" style={styles.penName}>
+          <Text variant="note" tone="muted" style={styles.source}>
             {t('reader.publishedBy', { name: poet.name })}
           </Text>
         )
@@ -44,6 +44,6 @@ export function Colophon({
 const useStyles = themedStyles((colors) => ({
   colophon: { marginTop: space.xl, borderTopWidth: 1, borderColor: colors.rule },
   link: { textDecorationLine: 'underline' },
-  penName: { paddingVertical: space.md },
+  source: { paddingTop: space.md, paddingBottom: space.sm },
   credit: { marginBottom: space.sm },
 }));

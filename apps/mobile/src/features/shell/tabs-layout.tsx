@@ -1,3 +1,4 @@
+import { router, usePathname } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,8 +9,8 @@ import { Text } from '@/ui/text';
 import { layout, space, themedStyles } from '@/ui/theme';
 
 const tabs = [
-  { route: '(home)', label: 'home', icon: 'home' },
-  { route: '(browse)', label: 'browse', icon: 'search' },
+  { route: '(home)', label: 'home', icon: 'home', start: '/' },
+  { route: '(browse)', label: 'browse', icon: 'search', start: '/browse' },
   { route: 'write', label: 'write', icon: 'pen' },
   { route: 'you', label: 'you', icon: 'person' },
 ] as const;
@@ -17,26 +18,29 @@ const tabs = [
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const path = usePathname();
 
-  const press = (name: string): void => {
-    // The open tab's stack hears this and returns to its first screen.
-    const target = state.routes.find((route) => route.name === name)?.key;
-    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-    if (target !== state.routes[state.index]?.key) navigation.navigate(name);
+  const openRoute = state.routes[state.index]?.name;
+
+  const press = (tab: (typeof tabs)[number]): void => {
+    if (tab.route !== openRoute) navigation.navigate(tab.route);
+    // This also works where a link opened a list with no first screen under it.
+    else if ('start' in tab && path !== tab.start) router.dismissTo(tab.start);
   };
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={[layout.column, styles.tabs]}>
-        {tabs.map(({ route, label, icon }) => {
-          const isOpen = state.routes[state.index]?.name === route;
+        {tabs.map((tab) => {
+          const { route, label, icon } = tab;
+          const isOpen = route === openRoute;
           const tone = isOpen ? 'accent' : 'muted';
           return (
             <Tappable
               key={route}
               role="tab"
               aria-selected={isOpen}
-              onPress={() => press(route)}
+              onPress={() => press(tab)}
               style={styles.tab}
             >
               <Icon name={icon} tone={tone} />

@@ -2,12 +2,12 @@ import type { Poem } from '@caesura/contract';
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useIsKeyboardOpen } from '@/device/keyboard';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { layout } from '@/ui/theme';
+import { layout, space } from '@/ui/theme';
 import { Details } from './details';
 import { LeaveGuard } from './leave-guard';
 import { PenNameSheet } from './pen-name-sheet';
@@ -32,7 +32,7 @@ function Tools({ editor }: { editor: Editor }): ReactNode {
     <>
       <Details manuscript={editor.manuscript} onChange={editor.change} />
       <SaveProblems editor={editor} />
-      <View style={layout.spread}>
+      <View style={[layout.spread, styles.actions]}>
         <Button
           label={t('editor.saveDraft')}
           isBusy={saving === 'draft'}
@@ -77,3 +77,5 @@ export function EditorPage({ poem }: { poem?: Poem }): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ actions: { paddingVertical: space.sm } });

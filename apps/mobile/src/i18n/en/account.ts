@@ -1,6 +1,6 @@
 export const account = {
   welcome: {
-    pitch: 'A calm place to read, hear and publish poetry.',
+    pitch: 'A calm place to read, hear\nand publish poetry.',
     details:
       'Classics in their own languages, one poem at a time. Read {{count}} a day for free, and publish as many of your own as you like.',
     lookAround: 'Look around first',

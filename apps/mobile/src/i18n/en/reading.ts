@@ -75,11 +75,11 @@ export const reading = {
     noVoice: 'This poem has no recording, and this device has no voice for {{language}}.',
   },
   paywall: {
-    readsTitle: 'You have read today’s {{count}} poems',
+    readsTitle: 'That is {{count}} poems today',
     readsBody:
-      'Your reads return on {{when}}. Until then you can reopen today’s poems and your own.',
-    listenTitle: 'Listening is part of Premium',
-    listenBody: 'Your own poems are always free to hear.',
+      'Your free reads return {{when}}. Until then you can reopen today’s poems and your own.',
+    listenTitle: 'Listen with Premium',
+    listenBody: 'Premium reads any poem aloud. Your own are always free to hear.',
     plansTitle: 'Plans',
     notOnSale: 'Plans are not on sale yet.',
   },

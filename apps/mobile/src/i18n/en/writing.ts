@@ -54,7 +54,7 @@ export const writing = {
     discard: 'Discard changes',
   },
   penName: {
-    title: 'How shall readers know you?',
+    title: 'Choose a pen name',
     lead: 'Your poems appear under this name and country. Your email address is never shown.',
     name: 'Pen name',
     country: 'Country',
