@@ -87,7 +87,7 @@ export async function startServer(settings: Settings, options: Options): Promise
   const database = await openDatabase(settings, options);
   const services = await createServices(settings, database, options);
   if (servesApi) await loadCatalogue(services, settings, announce);
-  await database.secure?.();
+  await database.ensureSnapshot?.();
   if (!settings.DATABASE_URL) await openControlPort(services, settings.DATA_DIR, lifetime);
   if (options.roles.includes('worker')) await startWorker(services, lifetime);
   return { services, port: servesApi ? await startApi(services, settings, lifetime) : undefined };

@@ -10,7 +10,10 @@ export interface Voice {
 
 const pauses = { opening: 0.15, line: 0.25, stanza: 0.85, closing: 0.4 };
 
-/** Speaks a poem line by line into an MP3. Only one line's samples are in memory at a time. */
+/** A line, or a piece of a very long one: a prose poem may be a single line. */
+const phrase = /.{1,300}(?:[\s。、，]|$)|.{1,300}/gu;
+
+/** Speaks a poem line by line into an MP3. Only one phrase's samples are in memory at a time. */
 export async function recite(body: string, voice: Voice): Promise<Speech> {
   const { sampleRate } = voice;
   const encoder = await createMp3Encoder();
@@ -31,8 +34,12 @@ export async function recite(body: string, voice: Voice): Promise<Speech> {
   const lines = parseVerse(body).flatMap((stanza) =>
     stanza.lines.map(({ text, index }, place) => {
       const start = rest(index === 0 ? pauses.opening : place === 0 ? pauses.stanza : pauses.line);
-      // A row of stars or dashes is a pause, not a word.
-      return { start, end: /[\p{L}\p{N}]/u.test(text) ? append(voice.say(text)) : start };
+      let end = start;
+      for (const [words] of text.matchAll(phrase)) {
+        // A row of stars or dashes is a pause, not a word.
+        if (/[\p{L}\p{N}]/u.test(words)) end = append(voice.say(words));
+      }
+      return { start, end };
     }),
   );
   rest(pauses.closing);

@@ -6,6 +6,7 @@ import { projectRoot } from '../project-root';
 import { createClient, type Client } from './client';
 import { launch, type Launched } from './launch';
 import { createStorage, type Storage } from './storage';
+import { password } from './test-server';
 
 type Env = Record<string, string | undefined>;
 
@@ -42,4 +43,10 @@ export function admin(env: Env, ...args: string[]): Promise<{ failed: boolean; o
       resolve({ failed: error !== null, output: stdout + stderr }),
     );
   });
+}
+
+/** Registers, and returns a way to act as that account at any address the server later has. */
+export async function signUp(url: string, email: string): Promise<(url: string) => Client> {
+  const { body } = await createClient(url).register({ body: { email, password } });
+  return (laterUrl) => createClient(laterUrl, () => body.accessToken);
 }

@@ -52,7 +52,10 @@ export const writingEndpoints = {
     summary: 'Save a new poem, as a draft unless `status` says otherwise',
     access: 'account',
     body: manuscript.keys({
-      id: id.description('Chosen by the client, so that a repeated request makes one poem'),
+      // Classics have name-based ids, which nobody may take ahead of an import.
+      id: id
+        .guid({ version: 'uuidv4' })
+        .description('A random UUID, so that a repeated request makes one poem'),
     }),
     reply: Poem,
     status: 201,

@@ -1,10 +1,18 @@
+import { sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
 import { prepare, type Placeholders, type PreparedQuery } from '../../platform/database/prepared';
 import type { Handler } from '../../platform/http/handler';
-import { readCursor, toPage } from '../../platform/http/paging';
+import { readCursor, rowsPerPage, toPage } from '../../platform/http/paging';
 import { presentCard } from '../poems/cards';
+import {
+  cardsOf,
+  listedPoems,
+  shapeOf,
+  type Bounds,
+  type Filters,
+  type ListedRow,
+} from '../poems/lists';
 import { spanOf } from '../poems/position';
-import { cardQuery, shapeOf, type Bounds, type Filters, type ListedRow } from './card-query';
 
 export function browse(db: Database): Handler<'listPoems'> {
   const statements = new Map<string, PreparedQuery<Bounds, ListedRow>>();
@@ -13,7 +21,12 @@ export function browse(db: Database): Handler<'listPoems'> {
     const shape = shapeOf(filters);
     const statement =
       statements.get(shape) ??
-      prepare(db, (bounds: Placeholders<Bounds>) => cardQuery(db, filters, bounds));
+      prepare(db, (bounds: Placeholders<Bounds>) =>
+        cardsOf(
+          db,
+          listedPoems(db, filters, bounds).orderBy('position', 'desc').limit(sql.lit(rowsPerPage)),
+        ),
+      );
     statements.set(shape, statement);
     return statement;
   }

@@ -1,32 +1,29 @@
-import type { Catalogue } from '@caesura/contract';
-import { sql, type Selectable } from 'kysely';
+import { sql } from 'kysely';
 import { prepare } from '../../platform/database/prepared';
-import type { Tables } from '../../platform/database/tables';
 import type { Handler } from '../../platform/http/handler';
 import type { Needs } from '../../platform/services';
 import { presentPicture } from '../pictures/addresses';
 
-type Tally = Selectable<Tables['poem_tallies']>;
-
-function total(tallies: Tally[]): number {
-  return tallies.reduce((sum, { poems }) => sum + poems, 0);
+interface Tally {
+  kind: 'country' | 'language' | 'seasonal' | 'classics';
+  code: string;
+  poems: number;
 }
 
-/** Most poems first. */
-function totalsBy(column: 'country_code' | 'language', tallies: Tally[]): Catalogue['countries'] {
-  const totals = new Map<string, number>();
-  for (const tally of tallies)
-    totals.set(tally[column], (totals.get(tally[column]) ?? 0) + tally.poems);
-  return [...totals]
-    .map(([code, poems]) => ({ code, poems }))
-    .sort((a, b) => b.poems - a.poems || (a.code < b.code ? -1 : 1));
-}
+const tallies = sql<Tally>`
+  select kind, code, sum(poems)::integer as poems from (
+    select 'country' as kind, country_code as code, poems from poem_tallies
+    union all select 'language', language, poems from poem_tallies
+    union all select 'seasonal', language, poems from poem_tallies where is_seasonal
+    union all select 'classics', '', poems from poem_tallies where is_classic
+  ) as parts
+  where poems > 0
+  group by kind, code
+  order by 3 desc, code`;
 
 /** A trigger keeps the tallies, so Home never counts poems. */
 export function getCatalogue({ db }: Needs<'db'>): Handler<'getCatalogue'> {
-  const findTallies = prepare(db, () =>
-    db.selectFrom('poem_tallies').selectAll().where('poems', '>', 0),
-  );
+  const findTallies = prepare(db, () => ({ compile: () => tallies.compile(db) }));
   const findWinterPicture = prepare(db, () =>
     db
       .selectFrom('pictures')
@@ -36,15 +33,17 @@ export function getCatalogue({ db }: Needs<'db'>): Handler<'getCatalogue'> {
       .limit(1),
   );
   return async ({ origin }) => {
-    const [tallies, [picture]] = await Promise.all([findTallies({}), findWinterPicture({})]);
-    const seasonal = tallies.filter((tally) => tally.is_seasonal);
+    const [all, [picture]] = await Promise.all([findTallies({}), findWinterPicture({})]);
+    const of = (kind: Tally['kind']): Omit<Tally, 'kind'>[] =>
+      all.filter((tally) => tally.kind === kind).map(({ code, poems }) => ({ code, poems }));
+    const seasonal = of('seasonal');
     return {
-      classics: total(tallies.filter((tally) => tally.is_classic)),
-      countries: totalsBy('country_code', tallies),
-      languages: totalsBy('language', tallies),
+      classics: of('classics')[0]?.poems ?? 0,
+      countries: of('country'),
+      languages: of('language'),
       seasonal: {
-        poems: total(seasonal),
-        languages: totalsBy('language', seasonal).map(({ code }) => code),
+        poems: seasonal.reduce((sum, { poems }) => sum + poems, 0),
+        languages: seasonal.map(({ code }) => code),
         picture: presentPicture(origin, picture?.id, picture?.credit),
       },
     };

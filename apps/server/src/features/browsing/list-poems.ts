@@ -1,7 +1,7 @@
 import type { Handler } from '../../platform/http/handler';
 import type { Needs } from '../../platform/services';
+import { search } from '../search/search';
 import { browse } from './browse';
-import { search } from './search';
 
 export function listPoems(services: Needs<'db' | 'throttle'>): Handler<'listPoems'> {
   const browsePoems = browse(services.db);

@@ -56,9 +56,18 @@ const bundle = Joi.array()
 
 // Ids are made from these names. Changing the namespace or the names would orphan stored poems.
 const namespace = '5f0c1c0e-6b0a-4d55-9d0b-3f6f5d1c2a47';
-const idOf = (...names: string[]): string => nameBasedUuid(names.join('\n'), namespace);
+const plain = (name: string): string =>
+  name
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}\p{M}]+/gu, ' ')
+    .trim();
+const idOf = (...names: string[]): string => nameBasedUuid(names.map(plain).join('\n'), namespace);
 
-/** Reads the bundle. A poem is known by language, poet and title, so a corrected text keeps its id. */
+/**
+ * Reads the bundle. A poem is known by language, poet and title, whatever their case,
+ * spacing and punctuation, so a corrected one keeps its id.
+ */
 export async function readBundle(path: string): Promise<Classic[]> {
   const places = new Map<string, number>();
   return (await readCheckedJson(path, bundle)).map((poem, place) => {

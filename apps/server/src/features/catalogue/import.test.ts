@@ -82,12 +82,16 @@ test('pictures that come later reach every card, and stay', async () => {
   );
 });
 
-test('a corrected text keeps its id and gets new audio', async () => {
+test('a corrected poem keeps its id and gets new audio', async () => {
   const reader = await server.register({ plan: 'reader' });
   const params = { id: await server.idOf(classics[0].title) };
+  // Stored data depends on how ids are made.
+  expect(params.id).toBe('c017070b-921f-592b-8559-11c88e23232e');
   const spokenLines = async () => (await reader.getAudio({ params })).body.lines.length;
   await expect.poll(spokenLines).toBe(4);
-  expect(await load([{ ...classics[0], text: 'one lamp', revid: 7 }])).toEqual({
+  expect(
+    await load([{ ...classics[0], title: 'The\u00a0ferry-lamp.', text: 'one lamp', revid: 7 }]),
+  ).toEqual({
     total: 1,
     changed: 1,
   });

@@ -13,6 +13,6 @@ export interface OpenDatabase {
   db: Database;
   /** A pool for BullMQ, where there is no Redis. */
   queuePool(): PgPool;
-  /** Makes what is stored so far safe from a power cut. A PostgreSQL server does that itself. */
-  secure?(): Promise<void>;
+  /** Gives a new embedded database its first snapshot. Call once it is filled. */
+  ensureSnapshot?(): Promise<void>;
 }

@@ -85,6 +85,7 @@ test.each([
   ['POST', '/poems', { title: 7 }, 'title', /must be a string/],
   ['POST', '/poems', { moods: ['love', 'joy', 'hope', 'home'] }, 'moods', /3 items/],
   ['POST', '/poems', { language: 'english' }, 'language', /ISO 639/],
+  ['POST', '/poems', { id: '00000000-0000-5000-8000-000000000000' }, 'id', /GUID/],
   ['POST', '/poems', { authorId: 'me' }, 'authorId', /not allowed/],
   ['PATCH', '/poems/{id}', { revision: 1e12 }, 'revision', /less than/],
   ['PATCH', '/me', { timeZone: 'Mars/Olympus' }, 'timeZone', /IANA/],

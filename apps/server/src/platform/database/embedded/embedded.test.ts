@@ -3,13 +3,12 @@ import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { password } from '../../../testing';
 import { start, storageForTest } from '../../../testing/commands';
-import { usesRealServices } from '../../../testing/storage';
 
 const account = { email: 'kept@example.test', password };
 
 /** A data folder that holds one account, from a server that has stopped. */
 async function usedFolder(signal = 'SIGTERM') {
-  const { env } = await storageForTest();
+  const { env } = await storageForTest({ DATABASE_URL: undefined });
   const server = await start(env);
   await server.guest.register({ body: account });
   await server.stop(signal);
@@ -27,8 +26,7 @@ async function scribbleOnAccount(database) {
   }
 }
 
-// Their storage would be PostgreSQL there, and `npm test` has run them already.
-describe.runIf(!usesRealServices)('the embedded database', () => {
+describe('the embedded database', () => {
   test('refuses a second process, and loses nothing to kill -9', async () => {
     const { env } = await usedFolder('SIGKILL');
     const server = await start(env);

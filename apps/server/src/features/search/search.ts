@@ -4,9 +4,10 @@ import type { Needs } from '../../platform/services';
 import { pageSize, readCursor, toPage } from '../../platform/http/paging';
 import type { RateLimit } from '../../platform/throttle';
 import { presentCard } from '../poems/cards';
+import type { ListedRow } from '../poems/lists';
 import { spanOf } from '../poems/position';
-import { matchesFor } from '../search/matches';
-import { cardQuery, type ListedRow } from './card-query';
+import { findMatches } from './find-matches';
+import { matchesFor } from './matches';
 
 const searchesByAddress: RateLimit = {
   name: 'searches',
@@ -23,12 +24,10 @@ export function search({ db, throttle }: Needs<'db' | 'throttle'>): Handler<'lis
       ? readCursor(query.cursor, /^([0-2]):(-?\d{1,15})$/).map(Number)
       : [];
     const rows: (ListedRow & { rank: number })[] = [];
-    for (const [rank, matches] of matchesFor(query.q ?? '').entries()) {
+    for (const [rank, match] of matchesFor(query.q ?? '').entries()) {
       if (rank < firstRank || rows.length > pageSize) continue;
       const span = spanOf(query.kind, rank === firstRank ? below : undefined);
-      const found = await cardQuery(db, query, { ...query, ...span })
-        .where(matches)
-        .execute();
+      const found = await findMatches(db, match, { ...query, ...span });
       rows.push(...found.map((row) => ({ ...row, rank })));
     }
     return toPage(
