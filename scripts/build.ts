@@ -1,5 +1,5 @@
 // Usage: tsx scripts/build.ts [server] [web]. Each is built only if its sources have changed.
-import { execSync } from 'node:child_process';
+import { exec } from 'node:child_process';
 import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -39,13 +39,23 @@ async function precompress(file: string): Promise<void> {
   await writeFile(`${file}.gz`, await promisify(gzip)(content));
 }
 
+/** Expo lists every file that it writes, so its output is shown only if it fails. */
+async function exportWebApp(): Promise<void> {
+  process.stdout.write('Building the web app, which takes a minute or two');
+  const progress = setInterval(() => process.stdout.write('.'), 2000);
+  try {
+    await promisify(exec)('npm run --silent build:web --workspace apps/mobile', {
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    });
+  } finally {
+    clearInterval(progress);
+    console.log();
+  }
+}
+
 async function buildWeb(): Promise<void> {
-  console.log('Building the web app. This takes a minute or two…');
   await rm(webOutput, { recursive: true, force: true });
-  execSync('npm run --silent build:web --workspace apps/mobile', {
-    stdio: 'inherit',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  });
+  await exportWebApp();
   const files = await readdir(webOutput, { recursive: true });
   await Promise.all(
     files
