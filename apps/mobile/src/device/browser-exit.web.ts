@@ -1,5 +1,6 @@
 import { useIsFocused, usePathname } from 'expo-router';
 import { useEffect } from 'react';
+import { gateHistory } from './history-gate';
 import type { UseBrowserExitGuard } from './types';
 
 export const useBrowserExitGuard: UseBrowserExitGuard = (isGuarded, ask) => {
@@ -24,7 +25,7 @@ export const useBrowserExitGuard: UseBrowserExitGuard = (isGuarded, ask) => {
     };
 
     window.addEventListener('beforeunload', (event) => event.preventDefault(), { signal });
-    if (isFocused) window.addEventListener('popstate', undoStep, { capture: true, signal });
+    if (isFocused) gateHistory(undoStep, signal);
     return () => guard.abort();
   }, [isGuarded, isFocused, path, ask]);
 };

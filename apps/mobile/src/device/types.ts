@@ -1,4 +1,5 @@
 // What each phone module and its `.web` twin must both provide.
+import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 /** Holds the session. On the web, several tabs share it. */
@@ -38,6 +39,16 @@ export type UsePageTitle = (title: string) => void;
 
 /** While `isGuarded`, the browser's own ways out must ask first. `ask` gets the way to go on. */
 export type UseBrowserExitGuard = (isGuarded: boolean, ask: (leave: () => void) => void) => void;
+
+export interface ListProps<Item> {
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  header?: ReactElement;
+  footer?: ReactElement;
+  /** Pulling down, on a phone. */
+  onRefresh?: () => Promise<unknown>;
+}
 
 export interface DrawingProps {
   viewBox: string;

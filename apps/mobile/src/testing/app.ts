@@ -1,4 +1,4 @@
-import { configure, fireEvent, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { vault } from '@/device/vault';
 import { tokensOf } from './stand-in';
@@ -13,11 +13,13 @@ export async function openApp(initialUrl: string, account: string | null = 'read
 }
 
 export async function tap(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const target = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(target));
 }
 
 export async function type(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
 }
 
 export async function sees(text: string | RegExp) {

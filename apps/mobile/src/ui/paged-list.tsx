@@ -1,15 +1,12 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { List } from '@/device/list';
 import { Button } from './button';
 import { Loaded } from './states';
 import { Text } from './text';
 import { layout, space } from './theme';
-
-/** Enough to lay out a whole page, so that a keyboard or a screen reader reaches every card. */
-const drawDistance = 2400;
 
 interface PagedListProps<Item> {
   query: UseQueryResult<{ items: Item[]; nextCursor: string | null }>;
@@ -30,18 +27,7 @@ export function PagedList<Item extends { id: string }>({
   empty,
 }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslation();
-  const list = useRef<FlashListRef<Item>>(null);
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const hasNext = Boolean(query.data?.nextCursor);
-
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [page]);
-
-  const refresh = (): void => {
-    setIsRefreshing(true);
-    void query.refetch().finally(() => setIsRefreshing(false));
-  };
 
   const turns = (page > 1 || hasNext) && (
     <View style={[layout.spread, styles.turns]}>
@@ -58,19 +44,15 @@ export function PagedList<Item extends { id: string }>({
   );
 
   return (
-    <FlashList
-      ref={list}
-      data={query.data?.items}
-      keyExtractor={({ id }) => id}
-      drawDistance={drawDistance}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      refreshing={isRefreshing}
-      onRefresh={refresh}
-      renderItem={({ item }) => <View style={layout.column}>{renderItem(item)}</View>}
-      ListHeaderComponent={<View style={layout.column}>{header}</View>}
-      ListFooterComponent={
+    <List
+      // Each page opens at its top.
+      key={page}
+      items={query.data?.items ?? []}
+      keyOf={({ id }) => id}
+      onRefresh={query.refetch}
+      renderItem={(item) => <View style={layout.column}>{renderItem(item)}</View>}
+      header={<View style={layout.column}>{header}</View>}
+      footer={
         <View style={[layout.column, styles.foot]}>
           <Loaded query={query}>{({ items }) => items.length === 0 && empty}</Loaded>
           {turns}

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { List } from '@/device/list';
 import type { Named } from '@/i18n/names';
 import { Icon } from './icon';
 import { SearchInput } from './input';
@@ -37,6 +37,7 @@ export function PickerSheet({
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const wanted = plain(typed.trim());
+  const matches = options.filter(({ name }) => plain(name).includes(wanted));
   return (
     <Sheet title={title} onClose={onClose} holdsList>
       {options.length >= searchableFrom && (
@@ -44,13 +45,12 @@ export function PickerSheet({
           <SearchInput label={t('common.find')} value={typed} onChangeText={setTyped} />
         </View>
       )}
-      <FlashList
+      <List
         key={wanted}
-        data={options.filter(({ name }) => plain(name).includes(wanted))}
-        keyExtractor={({ code }) => code}
-        keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={<Notice title={t('common.noMatch')} />}
-        renderItem={({ item: { code, name } }) => (
+        items={matches}
+        keyOf={({ code }) => code}
+        footer={matches.length === 0 ? <Notice title={t('common.noMatch')} /> : undefined}
+        renderItem={({ code, name }) => (
           <View style={layout.column}>
             <Row
               role="radio"

@@ -22,6 +22,8 @@ export function HangingLine({ text, language, size, indent, color }: HangingLine
         overflowWrap: 'anywhere',
         hyphens: 'none',
         tabSize: 4,
+        // Unhinted, a line's width is in proportion to its size, which fit relies on.
+        textRendering: 'geometricPrecision',
       }}
     >
       {text}

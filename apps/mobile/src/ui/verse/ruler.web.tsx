@@ -6,7 +6,14 @@ import type { RulerProps } from './types';
 function measure(texts: readonly string[], language: string | null): number[] {
   const box = document.createElement('div');
   box.lang = language ?? '';
-  box.style.cssText = `position: fixed; visibility: hidden; white-space: pre; tab-size: 4; font: ${String(verseSize)}px ${serif.regular}`;
+  Object.assign(box.style, {
+    position: 'fixed',
+    visibility: 'hidden',
+    whiteSpace: 'pre',
+    tabSize: '4',
+    textRendering: 'geometricPrecision',
+    font: `${String(verseSize)}px ${serif.regular}`,
+  });
   const rows = texts.map((text) => {
     const row = box.appendChild(document.createElement('div'));
     row.style.width = 'max-content';

@@ -1,0 +1,2 @@
+import './src/device/history-gate';
+import 'expo-router/entry';
