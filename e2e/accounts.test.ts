@@ -101,7 +101,8 @@ test('a session that cannot be refreshed just now is kept', async () => {
 
 test('two tabs share one refresh and one sign-out', async () => {
   const { email, tokens } = await site.server.register();
-  const first = await site.visit('/you', { as: { tokens: { ...tokens, accessToken: 'spoilt' } } });
+  const expired = { ...tokens, accessExpiresAt: new Date(0).toISOString() };
+  const first = await site.visit('/you', { as: { tokens: expired } });
   const second = await Visitor.arrive(first.page.context(), '/you');
   await Promise.all([first.sees(email), second.sees(email)]);
   expect(first.count('POST /auth/refresh') + second.count('POST /auth/refresh')).toBe(1);

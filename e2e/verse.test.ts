@@ -135,7 +135,7 @@ test.each(['fa', 'ar', 'he', 'ur', 'ps', 'sd'])(
 );
 
 test('fit keeps a line whole until it is switched off, and choices outlive a reload', async () => {
-  const reader = await read('the lamp has nothing more to show');
+  const reader = await read('the lamp has nothing more to say');
   await expect.poll(async () => (await measure(reader))[0].rows).toHaveLength(1);
   const [{ size }] = await measure(reader);
   expect(size).toBeLessThan(18);

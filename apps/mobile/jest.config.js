@@ -1,3 +1,6 @@
+// Never contacted: the tests answer `fetch` themselves.
+process.env.EXPO_PUBLIC_SERVER_URL = 'http://caesura.test';
+
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   return {

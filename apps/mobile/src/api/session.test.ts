@@ -104,6 +104,15 @@ test('tokens that another tab stored are used instead of a refresh', async () =>
   expect(server.log).toMatchObject([{ name: 'getMe', bearer: 'reader/access-5' }]);
 });
 
+test('older tokens, left by a write that failed, are not gone back to', async () => {
+  await setSession(tokensOf('reader', 4, { accessExpiresAt: '2021-01-01T00:00:00.000Z' }));
+  await vault.write(JSON.stringify(expired()));
+  await getMe();
+  expect(server.sent('refresh')).toMatchObject([
+    { input: { body: { refreshToken: 'reader/refresh-4' } } },
+  ]);
+});
+
 test('a refresh that lands after signing out does not sign back in', async () => {
   await setSession(expired());
   server.handlers.refresh = async () => {

@@ -73,7 +73,7 @@ async function trade({ refreshToken, refreshExpiresAt }: Tokens): Promise<Tokens
 
 async function renew(stale: Tokens): Promise<void> {
   const stored = await readStored();
-  const isRenewedByAnotherTab = stored !== null && stored.refreshToken !== stale.refreshToken;
+  const isRenewedByAnotherTab = stored !== null && stored.accessExpiresAt > stale.accessExpiresAt;
   const next = isRenewedByAnotherTab ? stored : await trade(stale);
   // A late answer must not undo a sign-out or a new sign-in.
   if (currentTokens()?.refreshToken === stale.refreshToken) await setSession(next);

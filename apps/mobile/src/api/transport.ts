@@ -24,7 +24,7 @@ function urlOf(path: string, { params = {}, query = {} }: Input): string {
     (entry): entry is [string, string] => entry[1] !== undefined,
   );
   const search = new URLSearchParams(given).toString();
-  return serverUrl() + (search ? `${filled}?${search}` : filled);
+  return serverUrl + (search ? `${filled}?${search}` : filled);
 }
 
 async function exchange(

@@ -1,8 +1,8 @@
-/** Expo writes the setting into the bundle at build time. */
-export function serverUrl(): string {
-  const url: unknown = process.env.EXPO_PUBLIC_SERVER_URL;
-  if (typeof url !== 'string' || url === '') {
-    throw new Error('Set EXPO_PUBLIC_SERVER_URL to the address of a Caesura server.');
-  }
-  return url.replace(/\/+$/, '');
+// Expo writes the setting into the bundle at build time.
+const setting: unknown = process.env.EXPO_PUBLIC_SERVER_URL;
+
+if (typeof setting !== 'string' || setting === '') {
+  throw new Error('Set EXPO_PUBLIC_SERVER_URL to the address of a Caesura server.');
 }
+
+export const serverUrl = setting.replace(/\/+$/, '');

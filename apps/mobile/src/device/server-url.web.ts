@@ -1,3 +1,1 @@
-export function serverUrl(): string {
-  return window.location.origin;
-}
+export const serverUrl = window.location.origin;

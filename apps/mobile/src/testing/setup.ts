@@ -26,8 +26,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-process.env.EXPO_PUBLIC_SERVER_URL = 'http://caesura.test';
-
 beforeEach(() => {
   resetPhone();
   useSession.setState({ tokens: null });
