@@ -45,7 +45,7 @@ test('a classic names Wikisource and its page, and leads to its poet', async () 
   expect(await source.getAttribute('href')).toBe(
     'https://wikisource.org/wiki/Test_fixture/Orchard%20Ladder',
   );
-  await reader.sees(/^Picture: .*CC0$/);
+  await reader.sees(/^Cover picture: .*CC0$/);
   await reader.follow('Test Poet');
   await reader.sees('United States · 1800–1870');
   await expect.poll(() => reader.titles()).toEqual(['Orchard Ladder']);

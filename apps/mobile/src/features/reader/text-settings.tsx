@@ -40,13 +40,13 @@ function Size(): ReactNode {
 
 function Fit(): ReactNode {
   const { t } = useTranslation();
-  const { accent, muted, background } = useColors();
+  const { accent, muted, ink } = useColors();
   const isOn = usePreferences(({ fitLines }) => fitLines);
   // `activeThumbColor` is the web's name for the thumb when it is on.
   const look = {
     trackColor: { true: accent, false: muted },
-    thumbColor: background,
-    activeThumbColor: background,
+    thumbColor: ink,
+    activeThumbColor: ink,
   };
   return (
     <Tappable

@@ -49,7 +49,7 @@ export const reading = {
     source: 'Source:',
     wikisource: 'Wikisource, “{{page}}”',
     publishedBy: 'Published by {{name}}',
-    picture: 'Picture: {{credit}}',
+    picture: 'Cover picture: {{credit}}',
     previous: 'Previous',
     next: 'Next',
     settings: 'Text settings',
