@@ -32,9 +32,6 @@ export interface ChromeLook {
 /** Colours what lies outside the app's own views: keyboard, scroll bars, the window behind. */
 export type PaintChrome = (look: ChromeLook) => void;
 
-/** Starts over after a crash. */
-export type Restart = (renderAgain: () => Promise<void>) => void;
-
 export type UsePageTitle = (title: string) => void;
 
 /** While `isGuarded`, the browser's own ways out must ask first. `ask` gets the way to go on. */

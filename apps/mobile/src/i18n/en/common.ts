@@ -22,7 +22,7 @@ export const common = {
   lost: { title: 'There is no such page', body: 'The address may be mistyped or out of date.' },
   crash: {
     title: 'Something went wrong',
-    body: 'This screen could not be shown. Check your connection.',
+    body: 'This screen could not be shown.',
   },
   theme: { label: 'Theme', system: 'Device', paper: 'Paper', night: 'Night' },
   moods: {

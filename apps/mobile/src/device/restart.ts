@@ -1,3 +1,0 @@
-import type { Restart } from './types';
-
-export const restart: Restart = (renderAgain) => void renderAgain();
