@@ -35,7 +35,7 @@ export async function resetPassword(body: InputOf<'resetPassword'>['body']): Pro
   return begin(await call('resetPassword', { body }));
 }
 
-/** With an expired token the server would take the device for a stranger's and end the password. */
+/** Sent as the signed-in device, which tells the server to keep the password. */
 export async function confirmAddress(body: InputOf<'verifyCode'>['body']): Promise<Tokens> {
   const tokens = currentTokens();
   if (tokens) await renewed(tokens);

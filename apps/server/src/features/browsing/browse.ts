@@ -1,8 +1,7 @@
-import { sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
 import { prepare, type Placeholders, type PreparedQuery } from '../../platform/database/prepared';
 import type { Handler } from '../../platform/http/handler';
-import { readCursor, rowsPerPage, toPage } from '../../platform/http/paging';
+import { readCursor, toPage } from '../../platform/http/paging';
 import { presentCard } from '../poems/cards';
 import {
   cardsOf,
@@ -21,12 +20,7 @@ export function browse(db: Database): Handler<'listPoems'> {
     const shape = shapeOf(filters);
     const statement =
       statements.get(shape) ??
-      prepare(db, (bounds: Placeholders<Bounds>) =>
-        cardsOf(
-          db,
-          listedPoems(db, filters, bounds).orderBy('position', 'desc').limit(sql.lit(rowsPerPage)),
-        ),
-      );
+      prepare(db, (bounds: Placeholders<Bounds>) => cardsOf(db, listedPoems(db, filters, bounds)));
     statements.set(shape, statement);
     return statement;
   }

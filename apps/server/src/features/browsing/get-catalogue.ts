@@ -23,7 +23,7 @@ const tallies = sql<Tally>`
 
 /** A trigger keeps the tallies, so Home never counts poems. */
 export function getCatalogue({ db }: Needs<'db'>): Handler<'getCatalogue'> {
-  const findTallies = prepare(db, () => ({ compile: () => tallies.compile(db) }));
+  const findTallies = prepare(db, () => tallies);
   const findWinterPicture = prepare(db, () =>
     db
       .selectFrom('pictures')

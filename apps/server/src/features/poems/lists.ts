@@ -1,18 +1,13 @@
 import type { InputOf } from '@caesura/contract';
-import {
-  sql,
-  type AliasableExpression,
-  type RawBuilder,
-  type Selectable,
-  type SelectQueryBuilder,
-} from 'kysely';
+import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Queries } from '../../platform/database/database';
 import type { Tables } from '../../platform/database/tables';
+import { rowsPerPage } from '../../platform/http/paging';
 import { cardColumns, type CardRow } from './cards';
 import type { Span } from './position';
 import { isListed } from './visibility';
 
-type PoemRow = Selectable<Tables['poems']>;
+type StoredPoem = Selectable<Tables['poems']>;
 
 export type Filters = Omit<InputOf<'listPoems'>['query'], 'q' | 'cursor'>;
 export type Bounds = Span & Pick<Filters, 'countryCode' | 'language' | 'poetId'>;
@@ -23,7 +18,7 @@ export function listedPoems(
   db: Queries,
   filters: Filters,
   bounds: { [Name in keyof Bounds]: Bounds[Name] | RawBuilder<Bounds[Name]> },
-): SelectQueryBuilder<Tables, 'poems', PoemRow> {
+): SelectQueryBuilder<Tables, 'poems', StoredPoem> {
   const conditions = [
     isListed,
     sql<boolean>`position > ${bounds.above} and position < ${bounds.below}`,
@@ -45,11 +40,13 @@ export function shapeOf({ mood, collection, countryCode, language, poetId }: Fil
   return [mood, collection, !countryCode, !language, !poetId].join();
 }
 
-/** The cards of a page of poems. Poets are joined last, to those few rows alone. */
+/** The cards of a list's first page. Poets are joined last, to those few rows alone. */
 export function cardsOf(
   db: Queries,
-  page: AliasableExpression<PoemRow>,
+  list: SelectQueryBuilder<Tables, 'poems', StoredPoem>,
+  order: RawBuilder<unknown> = sql`position`,
 ): SelectQueryBuilder<Tables, 'poems', ListedRow> {
+  const page = list.orderBy(order, 'desc').limit(sql.lit(rowsPerPage));
   return db
     .selectFrom(page.as('poems'))
     .innerJoin('poets', 'poets.id', 'poems.poet_id')

@@ -53,7 +53,7 @@ export interface View {
   mayRead: boolean;
 }
 
-/** The only function that puts a poem's text into a reply. */
+/** The text goes into the reply only if `mayRead`. */
 export function presentPoem(row: PoemRow, { caller, origin, mayRead }: View): Poem {
   const isOwn = caller?.id === row.author_id;
   return {

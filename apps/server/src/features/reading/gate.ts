@@ -1,4 +1,4 @@
-import { sql, type Compilable } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../platform/database/database';
 import { prepare, type Placeholders } from '../../platform/database/prepared';
 import { noSuchPoem, visiblePoem, type PoemRow } from '../poems/poem-view';
@@ -29,14 +29,14 @@ interface GateRow extends PoemRow {
 }
 
 /** One statement, so one transaction: it finds the poem, counts the day and records the event. */
-function gateStatement(db: Database, attempt: Placeholders<Attempt>): Compilable<GateRow> {
+function gateStatement(db: Database, attempt: Placeholders<Attempt>): RawBuilder<GateRow> {
   const { userId, poemId, kind, date, now } = attempt;
   const allowance = sql`${attempt.allowance}::integer`;
   const poem = visiblePoem(db, poemId, userId).select([
     isRecorded(attempt, kind).as('is_recorded'),
     readsSpent(attempt).as('spent'),
   ]);
-  const statement = sql<GateRow>`
+  return sql<GateRow>`
     with poem as (
       select *, author_id is distinct from ${userId} and not is_recorded
         and coalesce(spent < ${allowance}, true) as is_due
@@ -50,7 +50,6 @@ function gateStatement(db: Database, attempt: Placeholders<Attempt>): Compilable
     )
     select poem.*, granted.poem_id is not null as is_granted, granted.slot
     from poem left join granted on true`;
-  return { compile: () => statement.compile(db) };
 }
 
 /**

@@ -1,6 +1,6 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Queries } from '../../platform/database/database';
-import { pageSize, rowsPerPage } from '../../platform/http/paging';
+import { pageSize } from '../../platform/http/paging';
 import { cardsOf, listedPoems, type Filters, type ListedRow } from '../poems/lists';
 import type { Span } from '../poems/position';
 import type { Match } from './matches';
@@ -22,19 +22,10 @@ export async function findMatches(
     const newest = listed.orderBy('position', 'desc').limit(newestTried).as('poems');
     const found = await cardsOf(
       db,
-      db
-        .selectFrom(newest)
-        .selectAll()
-        .where(match.condition)
-        .orderBy('position', 'desc')
-        .limit(rowsPerPage),
+      db.selectFrom(newest).selectAll().where(match.condition),
     ).execute();
     if (found.length > pageSize) return found;
   }
   // Adding 0 keeps the planner from walking the index on position.
-  const order: RawBuilder<number> = sql`position + 0`;
-  return cardsOf(
-    db,
-    listed.where(match.condition).orderBy(order, 'desc').limit(rowsPerPage),
-  ).execute();
+  return cardsOf(db, listed.where(match.condition), sql`position + 0`).execute();
 }

@@ -1,4 +1,4 @@
-import { sql, type Compilable, type RawBuilder } from 'kysely';
+import { sql, type CompiledQuery, type RawBuilder } from 'kysely';
 import { digest } from '../keys';
 import type { Database } from './database';
 
@@ -17,9 +17,9 @@ const placeholders = new Proxy({}, { get: (_, name) => sql.val(new Placeholder(n
  */
 export function prepare<Params, Row>(
   db: Database,
-  build: (params: Placeholders<Params>) => Compilable<Row>,
+  build: (params: Placeholders<Params>) => { compile(db: Database): CompiledQuery<Row> },
 ): PreparedQuery<Params, Row> {
-  const { sql: text, parameters } = build(placeholders as Placeholders<Params>).compile();
+  const { sql: text, parameters } = build(placeholders as Placeholders<Params>).compile(db);
   const name = digest(text).slice(0, 32);
   return async (params) => {
     const values = parameters.map((value) =>
